@@ -1,0 +1,17 @@
+export const LIMITS = {
+  nameLength: 60,
+  notesLength: 2000,
+  reasonLength: 200,
+  bodyBytes: 256 * 1024,
+  photoBytes: 2 * 1024 * 1024,
+  billLines: 200,
+  quantity: 9999,
+  stock: 9_999_999,
+  payments: 50,
+  sessionEvents: 500,
+  peakWindows: 50,
+  pageRows: 200,
+  players: 99,
+  cachedMembers: 2000,
+  amount: '999999999999.99',
+} as const;
