@@ -1,0 +1,10 @@
+export interface ReportTables {
+  salesByHour: {
+    branchId: string;
+    businessDate: string;
+    localHour: number;
+    sales: number;
+    tableRevenue: string;
+    retailRevenue: string;
+  };
+}
