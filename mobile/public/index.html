@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style id="expo-reset">
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: hsl(var(--background));
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid hsl(var(--primary-text));
+        outline-offset: 2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Billiard Club needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

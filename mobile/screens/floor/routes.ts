@@ -1,0 +1,5 @@
+import type { Area } from '@/navigation/area';
+
+export type FloorParams = Record<never, never>;
+
+export const floorArea: Area = { screens: [] };
