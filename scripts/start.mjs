@@ -1,0 +1,6 @@
+import { build } from './lib/build.mjs';
+
+await build();
+// A path that the user typed is relative to where they typed it.
+process.chdir(process.env.INIT_CWD ?? '.');
+await import('../backend/dist/billiard-club.js');
