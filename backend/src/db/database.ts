@@ -6,7 +6,6 @@ import type pg from 'pg';
 import { SetupError } from '../setup-error';
 import { EmbeddedEngine } from './embedded-engine';
 import { EmbeddedSocket } from './embedded-socket';
-import { lockFolder } from './folder-lock';
 import { migrate } from './migrate';
 import { createPool } from './pool';
 import { runTransaction } from './transaction';
@@ -63,6 +62,7 @@ export const openEmbedded = (
 export const openFolder = async (dataFolder: string): Promise<Database> => {
   // Loaded late, so that a chain on a PostgreSQL server never loads the embedded engine.
   const { bootDurable } = await import('./durable-folder');
+  const { lockFolder } = await import('./folder-lock');
   const unlock = lockFolder(dataFolder);
   return openEmbedded(() => bootDurable(join(dataFolder, 'database')), unlock);
 };

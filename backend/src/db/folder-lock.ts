@@ -3,6 +3,7 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 
+// Pinned: 1.6 crashes Node 20 on loading.
 import { tryLock } from 'fs-native-extensions';
 
 import { SetupError } from '../setup-error';
