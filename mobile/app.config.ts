@@ -6,6 +6,7 @@ const config: ExpoConfig = {
   name: 'Billiard Club',
   slug: 'billiard-club',
   version: '0.1.0',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: 'app.billiardclub.counter',
@@ -17,6 +18,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: 'app.billiardclub.counter',
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: FELT },
     // The sign-in token and unsent sales must not be restored onto another phone.
     allowBackup: false,
     blockedPermissions: [
@@ -30,6 +32,7 @@ const config: ExpoConfig = {
   web: { output: 'single', themeColor: FELT },
   experiments: { baseUrl: '/app' },
   plugins: [
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 140, backgroundColor: FELT }],
     // A hall's own server has no certificate. The app refuses plain http beyond the local network.
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     [

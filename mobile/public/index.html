@@ -8,6 +8,9 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
+    <link rel="icon" href="/app/favicon.png" />
+    <link rel="apple-touch-icon" href="/app/icon-192.png" />
+    <link rel="manifest" href="/app/manifest.webmanifest" />
     <style id="expo-reset">
       html,
       body,
