@@ -32,7 +32,10 @@ const config: ExpoConfig = {
   web: { output: 'single', themeColor: FELT },
   experiments: { baseUrl: '/app' },
   plugins: [
-    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 140, backgroundColor: FELT }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 140, backgroundColor: FELT },
+    ],
     // A hall's own server has no certificate. The app refuses plain http beyond the local network.
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     [

@@ -15,8 +15,21 @@ const luminance = (name: ColourName, scheme: Scheme) => {
   return 0.2126 * channel(0) + 0.7152 * channel(8) + 0.0722 * channel(4);
 };
 
-const GROUNDS = ['background', 'card', 'muted', 'primary-soft', 'accent-soft', 'destructive-soft'] as const;
-const INKS = ['foreground', 'muted-foreground', 'primary-text', 'accent-text', 'destructive-text'] as const;
+const GROUNDS = [
+  'background',
+  'card',
+  'muted',
+  'primary-soft',
+  'accent-soft',
+  'destructive-soft',
+] as const;
+const INKS = [
+  'foreground',
+  'muted-foreground',
+  'primary-text',
+  'accent-text',
+  'destructive-text',
+] as const;
 const FILLS = ['primary', 'accent', 'destructive'] as const;
 
 describe.each(['light', 'dark'] as const)('in %s mode', (scheme) => {

@@ -30,7 +30,8 @@ const draw = async (): Promise<void> => {
   const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
   const page = await browser.newPage();
   for (const { file, size, scale, radius } of ICONS) {
-    const ground = radius === null ? '' : `<rect width="100" height="100" rx="${radius}" fill="${FELT}"/>`;
+    const ground =
+      radius === null ? '' : `<rect width="100" height="100" rx="${radius}" fill="${FELT}"/>`;
     await page.setViewportSize({ width: size, height: size });
     await page.setContent(
       `<svg viewBox="0 0 100 100" style="position:fixed;inset:0">${ground}

@@ -2,6 +2,7 @@ import { cva, type VariantProps } from 'class-variance-authority';
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 
+import { useQuestionStore } from '@/components/ui/confirm';
 import { Icon, type LucideIcon } from '@/components/ui/icon';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
@@ -62,7 +63,9 @@ export const Button = ({
   const { press, busy, locked } = useSinglePress(onPress);
   const tone = CONTENT_TONES[variant ?? 'primary'];
   const color = usePalette()[tone];
-  const working = loading || busy;
+  // Waiting for the person to answer a question is not work.
+  const asking = useQuestionStore((state) => busy && state.current !== null);
+  const working = loading || (busy && !asking);
 
   return (
     <Pressable

@@ -82,7 +82,8 @@ export const ConfirmDialog = ({ question, inSheet }: ConfirmDialogProps): ReactE
         style={{ flex: 1, alignItems: 'center', justifyContent: 'center' }}
       >
         <AlertDialog.Content
-          className="w-[90%] max-w-md gap-2 rounded-2xl border border-border bg-card p-5"
+          className="w-[90%] max-w-md gap-2 rounded-2xl border border-border bg-card p-5 web:outline-none"
+          onOpenAutoFocus={(event) => (event.currentTarget as HTMLElement).focus()}
           onEscapeKeyDown={(event) => inSheet && event.preventDefault()}
         >
           <AlertDialog.Title className="text-xl font-semibold text-foreground">

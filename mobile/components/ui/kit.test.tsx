@@ -31,7 +31,9 @@ test('a confirmation that asks for a reason refuses a blank one', async () => {
   const answered = jest.fn();
   render(<OverlayHost />);
   act(() => {
-    void confirm({ title: 'Void?', confirmLabel: 'Void', input: { label: 'Reason' } }).then(answered);
+    void confirm({ title: 'Void?', confirmLabel: 'Void', input: { label: 'Reason' } }).then(
+      answered,
+    );
   });
 
   fireEvent.changeText(screen.getByLabelText('Reason'), '  ');

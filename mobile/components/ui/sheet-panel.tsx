@@ -90,33 +90,36 @@ export const SheetPanel = (props: SheetProps): ReactElement => {
     <GestureHandlerRootView pointerEvents="box-none" style={{ flex: 1 }}>
       <PanelContext value={{ ...props, onFooterHeight }}>
         <TextInputContext value={SHEET_INPUT}>
-          <BottomSheet
-            ref={sheet}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            enablePanDownToClose
-            enableContentPanningGesture={Platform.OS !== 'web'}
-            enableDynamicSizing={!tall}
-            snapPoints={tall ? TALL : undefined}
-            animationConfigs={ANIMATION}
-            topInset={insets.top + GUTTER_PX}
-            keyboardBlurBehavior="restore"
-            onClose={onSwipedAway}
-            backgroundComponent={Background}
-            handleComponent={Handle}
-            footerComponent={footer ? Footer : undefined}
-            style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH_PX) / 2) }}
-          >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View
-                className="gap-4 px-4 pt-2"
-                style={{ paddingBottom: GUTTER_PX + (footer ? footerHeight : insets.bottom) }}
-              >
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
+          {/* A browser would scroll a merely hidden overflow to show an input focused mid-slide. */}
+          <View pointerEvents="box-none" className="flex-1 web:[&>div]:!overflow-clip">
+            <BottomSheet
+              ref={sheet}
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              enablePanDownToClose
+              enableContentPanningGesture={Platform.OS !== 'web'}
+              enableDynamicSizing={!tall}
+              snapPoints={tall ? TALL : undefined}
+              animationConfigs={ANIMATION}
+              topInset={insets.top + GUTTER_PX}
+              keyboardBlurBehavior="restore"
+              onClose={onSwipedAway}
+              backgroundComponent={Background}
+              handleComponent={Handle}
+              footerComponent={footer ? Footer : undefined}
+              style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH_PX) / 2) }}
+            >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View
+                  className="gap-4 px-4 pt-2"
+                  style={{ paddingBottom: GUTTER_PX + (footer ? footerHeight : insets.bottom) }}
+                >
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </View>
         </TextInputContext>
       </PanelContext>
     </GestureHandlerRootView>

@@ -9,6 +9,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { toast, type ToastMessage } from '@/components/ui/toast';
+import { cn } from '@/lib/cn';
 
 const ICONS = { success: CircleCheck, error: CircleAlert, info: Info } as const;
 
@@ -50,13 +51,11 @@ export const ToastView = ({ current }: { current: ToastMessage }): ReactElement 
 
   // Without an action it lets taps through, so it never holds up the header beneath it.
   return (
-    <View pointerEvents={current.action ? 'box-none' : 'none'} className="absolute inset-0">
-      <View
-        pointerEvents="box-none"
-        className={current.action ? 'flex-1' : 'flex-1 web:[&_*]:!pointer-events-none'}
-      >
-        <Toast config={CONFIG} topOffset={top + 8} />
-      </View>
+    <View
+      pointerEvents={current.action ? 'box-none' : 'none'}
+      className={cn('absolute inset-0', !current.action && 'web:[&_*]:!pointer-events-none')}
+    >
+      <Toast config={CONFIG} topOffset={top + 8} />
     </View>
   );
 };
