@@ -19,9 +19,12 @@ import { Relay } from './live/relay';
 import type { MailSettings, Platform } from './platform';
 import type { Job } from './schedulers/job';
 import { jobs } from './schedulers/jobs';
+import { maintenanceJob } from './schedulers/maintenance-job';
 import { Scheduler } from './schedulers/scheduler';
 import { identifyStaff } from './security/gate';
 import { VERSION } from './version';
+
+const DRAIN_MS = 8000;
 
 export interface ServerOptions {
   database: Database;
@@ -80,6 +83,16 @@ const registerOpenApi = async (app: FastifyInstance): Promise<void> => {
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
 };
 
+/** Stops listening, and closes each connection once its request has been answered. */
+const drain = async (app: FastifyInstance): Promise<void> => {
+  const sweep = setInterval(() => {
+    app.server.closeIdleConnections();
+    for (const socket of app.websocketServer.clients) socket.terminate();
+  }, 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+  await app.close().finally(() => [sweep, deadline].forEach(clearTimeout));
+};
+
 export const createServer = async (options: ServerOptions): Promise<Server> => {
   const { database, clock = systemClock, mail, extraJobs = [] } = options;
   const hub = new LiveHub((token) => identifyStaff(platform, token));
@@ -109,11 +122,11 @@ export const createServer = async (options: ServerOptions): Promise<Server> => {
   if (options.webRoot) await registerWebApp(app, options.webRoot);
   await relay?.connect();
 
-  const scheduler = new Scheduler(platform, [...jobs, ...extraJobs], (job, error) =>
+  const scheduler = new Scheduler(platform, [...jobs, maintenanceJob, ...extraJobs], (job, error) =>
     app.log.error({ job, fault: describeFault(error) }, 'A scheduled job failed'),
   );
   const close = async (): Promise<void> => {
-    await Promise.all([app.close(), scheduler.stop()]);
+    await Promise.all([drain(app), scheduler.stop()]);
     await relay?.close();
   };
   return { app, platform, scheduler, close };

@@ -58,9 +58,12 @@ export class Transaction {
     });
   }
 
-  /** Runs SQL that is not worth preparing, or that holds several statements. */
-  script<Row extends pg.QueryResultRow>(text: string): Promise<pg.QueryResult<Row>> {
-    return this.#send({ text });
+  /** Runs SQL that is not worth preparing, or (without values) several statements. */
+  script<Row extends pg.QueryResultRow>(
+    text: string,
+    values?: unknown[],
+  ): Promise<pg.QueryResult<Row>> {
+    return this.#send({ text, values });
   }
 
   /** Sends a write whose answer is not needed. If it fails, so does the transaction. */

@@ -10,5 +10,5 @@ export interface Job {
    * Runs as the database's owner, across all clubs. Keep each transaction short, and make the work
    * safe to repeat: a job that fails or is killed runs again.
    */
-  run(platform: Platform): Promise<void>;
+  run(platform: Platform, stopping: AbortSignal): Promise<void>;
 }

@@ -10,6 +10,7 @@ const LEASE_MS = 10 * MINUTE_MS;
  * was switched off catches up when it starts.
  */
 export class Scheduler {
+  readonly #stopping = new AbortController();
   #timer?: NodeJS.Timeout;
   #running?: Promise<void>;
 
@@ -26,6 +27,7 @@ export class Scheduler {
 
   async stop(): Promise<void> {
     clearInterval(this.#timer);
+    this.#stopping.abort();
     await this.#running;
   }
 
@@ -35,11 +37,14 @@ export class Scheduler {
 
   async #runEach(): Promise<void> {
     for (const job of this.jobs) {
-      await this.#run(job).catch((error: unknown) => this.onFault(job.name, error));
+      await this.#run(job).catch((error: unknown) => {
+        if (!this.#stopping.signal.aborted) this.onFault(job.name, error);
+      });
     }
   }
 
   async #run(job: Job): Promise<void> {
+    this.#stopping.signal.throwIfAborted();
     const { database, clock } = this.platform;
     const now = clock();
     const after = (delayMs: number): string => new Date(now.getTime() + delayMs).toISOString();
@@ -52,7 +57,7 @@ export class Scheduler {
       ),
     );
     if (claim.rowCount === 0) return;
-    await job.run(this.platform);
+    await job.run(this.platform, this.#stopping.signal);
     await database.transaction((transaction) =>
       transaction.query('update jobs set due_at = $2 where name = $1', [
         job.name,
