@@ -21,6 +21,7 @@ export const useServerStore = create<{ chosen: string | null }>()(
 
 /** An origin with no trailing slash, or '' on a phone that has not been given one. */
 export const serverAddress = (): string => {
-  if (!CAN_CHOOSE_SERVER) return window.location.origin;
+  // In development the page comes from Metro, not from the server.
+  if (!CAN_CHOOSE_SERVER && !__DEV__) return window.location.origin;
   return useServerStore.getState().chosen ?? ('value' in builtIn ? builtIn.value : '');
 };

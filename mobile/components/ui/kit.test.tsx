@@ -49,6 +49,8 @@ test('a confirmation that asks for a reason refuses a blank one', async () => {
 });
 
 test('a select opens its sheet, searches it and reports the choice', async () => {
+  // The sheet warns that its scroll view has no native handle, as nothing has under jest.
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   const onChange = jest.fn();
   const options = Array.from({ length: 12 }, (_, value) => ({ value, label: `Café ${value}` }));
   render(<Select label="Hall" options={options} value={null} onChange={onChange} />);
