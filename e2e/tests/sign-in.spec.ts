@@ -147,3 +147,14 @@ test('starting offline stays signed in, and signing out wipes only the caches', 
   expect(JSON.stringify(stored)).not.toContain(club.token);
   await expect.poll(async () => (await club.api.call('GET', '/me')).status).toBe(401);
 });
+
+test('a screen whose code failed to download can be retried', async ({ openDevice }) => {
+  const phone = await openDevice();
+  await phone.page.route('**/auth-screens-*.js', (route) => route.abort());
+  await phone.page.reload();
+  await expect(phone.text('This did not load')).toBeVisible();
+
+  await phone.page.unrouteAll();
+  await phone.tap('Retry');
+  await expect(phone.button('Sign in')).toBeVisible();
+});

@@ -4,6 +4,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { Icon, type LucideIcon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
+import { pressOnSpace } from '@/lib/space-key';
 
 interface ChipProps {
   label: string;
@@ -30,6 +31,7 @@ export const Chip = ({
     aria-checked={role === 'button' ? undefined : selected}
     disabled={disabled}
     onPress={() => onPress()}
+    {...(role !== 'button' && !disabled && pressOnSpace(onPress))}
     className={cn(
       'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-4 active:opacity-70',
       selected ? 'border-primary bg-primary' : 'border-border bg-card',

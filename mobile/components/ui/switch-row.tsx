@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { cn } from '@/lib/cn';
+import { pressOnSpace } from '@/lib/space-key';
 
 export interface SwitchRowProps {
   label: string;
@@ -27,6 +28,7 @@ export const SwitchRow = ({
     accessibilityHint={hint}
     disabled={disabled}
     onPress={() => onChange(!value)}
+    {...(!disabled && pressOnSpace(() => onChange(!value)))}
     className={cn(
       'min-h-12 flex-row items-center gap-3 py-1 active:opacity-70',
       disabled && 'opacity-50',

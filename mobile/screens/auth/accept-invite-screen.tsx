@@ -9,9 +9,8 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useAppForm } from '@/hooks/use-app-form';
 import { useMe } from '@/hooks/use-me';
-import { acceptInvite } from '@/api/account';
+import { acceptInvite } from '@/hooks/account-actions';
 import { SignOutButton } from '@/screens/auth/sign-out-button';
-import { refreshMe } from '@/stores/sign-in-store';
 
 export const AcceptInviteScreen = (): ReactElement => {
   const navigation = useNavigation();
@@ -21,8 +20,7 @@ export const AcceptInviteScreen = (): ReactElement => {
     defaultValues: { inviteCode: '' },
     errorFields: { wrong_code: 'inviteCode' },
     askBeforeLeaving: false,
-    // Refresh after a failure too: the first try may have worked and lost its answer.
-    onSubmit: (values) => acceptInvite(values).finally(refreshMe),
+    onSubmit: acceptInvite,
   });
 
   return (

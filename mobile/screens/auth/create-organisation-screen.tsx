@@ -13,10 +13,9 @@ import { Section } from '@/components/ui/section';
 import { useAppForm } from '@/hooks/use-app-form';
 import { timeZoneOptions, useLocales } from '@/hooks/use-locales';
 import { useMe } from '@/hooks/use-me';
-import { createOrganisation } from '@/api/account';
+import { createOrganisation } from '@/hooks/account-actions';
 import { currencyOfCountry } from '@/lib/country-currency';
 import { SignOutButton } from '@/screens/auth/sign-out-button';
-import { refreshMe } from '@/stores/sign-in-store';
 
 const Frame = (props: { footer?: ReactNode; children: ReactNode }): ReactElement => (
   <Screen title="Create organisation" actions={<SignOutButton />} {...props} />
@@ -43,8 +42,7 @@ const OrganisationForm = ({ locales }: { locales: Locales }): ReactElement => {
   const form = useAppForm({
     schema: organisationCreateSchema,
     defaultValues: { name: '', country, currency, branch: { name: 'Main hall', timeZone } },
-    // Refresh after a failure too: the first try may have worked and lost its answer.
-    onSubmit: (values) => createOrganisation(values).finally(refreshMe),
+    onSubmit: createOrganisation,
   });
 
   return (

@@ -8,9 +8,8 @@ import { Screen } from '@/components/screen';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { useAppForm } from '@/hooks/use-app-form';
-import { resetPassword, signIn } from '@/api/account';
+import { resetPassword } from '@/hooks/account-actions';
 import { useServerField } from '@/screens/auth/use-server-field';
-import { beginSignIn } from '@/stores/sign-in-store';
 
 export const ResetPasswordScreen = (): ReactElement => {
   const server = useServerField();
@@ -22,7 +21,6 @@ export const ResetPasswordScreen = (): ReactElement => {
       server.apply();
       await resetPassword(values);
       toast.success('Password changed');
-      await beginSignIn(await signIn({ email: values.email, password: values.newPassword }));
     },
   });
 

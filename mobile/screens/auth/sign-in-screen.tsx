@@ -9,10 +9,10 @@ import { Screen } from '@/components/screen';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useAppForm } from '@/hooks/use-app-form';
-import { signIn } from '@/api/account';
+import { signIn } from '@/hooks/account-actions';
 import { errorMessage } from '@/lib/error-message';
 import { useServerField } from '@/screens/auth/use-server-field';
-import { beginSignIn, useSignInStore } from '@/stores/sign-in-store';
+import { useSignInStore } from '@/stores/sign-in-store';
 
 export const SignInScreen = (): ReactElement => {
   const navigation = useNavigation();
@@ -26,7 +26,7 @@ export const SignInScreen = (): ReactElement => {
       setProblem(null);
       try {
         server.apply();
-        await beginSignIn(await signIn(values));
+        await signIn(values);
       } catch (error) {
         // It stays on the page: "Account suspended" should not fade like a toast.
         setProblem(errorMessage(error));

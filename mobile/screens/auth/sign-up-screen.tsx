@@ -5,9 +5,8 @@ import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
 import { Screen } from '@/components/screen';
 import { useAppForm } from '@/hooks/use-app-form';
-import { signUp } from '@/api/account';
+import { signUp } from '@/hooks/account-actions';
 import { useServerField } from '@/screens/auth/use-server-field';
-import { beginSignIn } from '@/stores/sign-in-store';
 
 export const SignUpScreen = (): ReactElement => {
   const server = useServerField();
@@ -17,7 +16,7 @@ export const SignUpScreen = (): ReactElement => {
     errorFields: { email_taken: 'email' },
     onSubmit: async (values) => {
       server.apply();
-      await beginSignIn(await signUp(values));
+      await signUp(values);
     },
   });
 

@@ -29,7 +29,7 @@ export const WelcomeScreen = (): ReactElement => {
           >
             Billiard Club
           </Text>
-          <Text className="text-center text-lg text-muted-foreground">
+          <Text className="max-w-xs text-center text-lg text-muted-foreground">
             Every table timed, every bill right, and no paper register.
           </Text>
         </View>
