@@ -1,6 +1,5 @@
-import { HOUR_MS } from '../schedulers/job';
+import { DAY_MS, HOUR_MS } from '../schedulers/job';
 
-const DAY_MS = 24 * HOUR_MS;
 /** Short enough that deleted personal data leaves the backups within 30 days of the request. */
 export const KEEP_MS = 14 * DAY_MS;
 

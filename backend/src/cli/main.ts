@@ -5,7 +5,8 @@ import type { Option } from 'commander';
 import { SetupError } from '../setup-error';
 import { VERSION } from '../version';
 import { backup, resetPassword, restore } from './data-commands';
-import { backupDirOption, listenOptions, storeOptions } from './options';
+import { demo } from './demo';
+import { backupDirOption, dataDirOption, listenOptions, storeOptions } from './options';
 import { start } from './start';
 
 const program = new Command('billiard-club')
@@ -36,6 +37,11 @@ command('restore <file>', 'load a backup into either kind of database', storeOpt
 command('reset-password <email>', 'give an account a new password', storeOptions()).action(
   resetPassword,
 );
+
+command('demo', 'open a sample club, in a folder of its own', [
+  ...listenOptions(),
+  dataDirOption(),
+]).action(demo);
 
 try {
   await program.parseAsync();

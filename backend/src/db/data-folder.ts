@@ -7,16 +7,16 @@ import type { Database } from './database';
 import { bootDraft, bootDurable } from './durable-boot';
 import { lockFolder } from './folder-lock';
 
-const currentPath = (dataFolder: string): string => join(dataFolder, 'database');
+export const databasePath = (dataFolder: string): string => join(dataFolder, 'database');
 
 export const REPLACED_PREFIX = 'database.replaced-';
 
 export const holdsDatabase = (dataFolder: string): boolean =>
-  fs.existsSync(currentPath(dataFolder));
+  fs.existsSync(databasePath(dataFolder));
 
 /** The caller holds the folder's lock. */
 export const connectFolder = (dataFolder: string, unlock?: () => void): Database =>
-  connectEmbedded(() => bootDurable(currentPath(dataFolder)), unlock);
+  connectEmbedded(() => bootDurable(databasePath(dataFolder)), unlock);
 
 /**
  * Makes a database aside and moves it in whole, because a kill during a first boot leaves a folder
@@ -40,9 +40,9 @@ export const buildDatabase = async (
     await flushPath(join(draft, entry));
   }
   if (holdsDatabase(dataFolder)) {
-    fs.renameSync(currentPath(dataFolder), join(dataFolder, REPLACED_PREFIX + Date.now()));
+    fs.renameSync(databasePath(dataFolder), join(dataFolder, REPLACED_PREFIX + Date.now()));
   }
-  fs.renameSync(draft, currentPath(dataFolder));
+  fs.renameSync(draft, databasePath(dataFolder));
   await flushPath(dataFolder);
 };
 

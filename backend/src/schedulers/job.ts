@@ -2,6 +2,7 @@ import type { Platform } from '../platform';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 export interface Job {
   name: string;
