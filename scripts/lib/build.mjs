@@ -5,11 +5,10 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 
 import { install } from './install.mjs';
-import { announce, inRoot, npm } from './run.mjs';
+import { announce, inRoot, npm, TO_STDERR } from './run.mjs';
 
 const NOT_SOURCE = /^(node_modules|dist|android|ios|test|simulation|\..*|.*\.test\.tsx?)$/;
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|webmanifest)$/;
-const TO_STDERR = { stdio: ['ignore', 2, 2] };
 
 /** @param {string} path @returns {string[]} */
 const sourceFiles = (path) =>

@@ -1,6 +1,6 @@
 import { statSync, utimesSync } from 'node:fs';
 
-import { announce, inRoot, npm } from './run.mjs';
+import { announce, inRoot, npm, TO_STDERR } from './run.mjs';
 
 const INSTALLED = inRoot('node_modules', '.package-lock.json');
 
@@ -17,10 +17,6 @@ export const install = async () => {
   const installedAt = changedAt(INSTALLED);
   if (installedAt >= changedAt(inRoot('package-lock.json'))) return;
   announce('Installing dependencies (a few minutes, the first time only)');
-  // The flags undo what an outer `npm install --global` or `npm pack --dry-run` hands down.
-  const flags = ['--include=dev', '--ignore-scripts', '--no-global', '--no-dry-run'];
-  await npm([installedAt ? 'install' : 'ci', ...flags, `--prefix=${inRoot()}`], {
-    stdio: ['ignore', 2, 2],
-  });
+  await npm([installedAt ? 'install' : 'ci', '--include=dev', '--ignore-scripts'], TO_STDERR);
   utimesSync(INSTALLED, new Date(), new Date());
 };

@@ -4,10 +4,18 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
+// An outer `npm install --global` or `npm pack --dry-run` hands its flags down to the npm run here.
+for (const flag of ['global', 'prefix', 'location', 'dry_run']) {
+  delete process.env[`npm_config_${flag}`];
+}
+
 /** @param {...string} parts */
 export const inRoot = (...parts) => join(ROOT, ...parts);
 
-/** Progress goes to stderr, so that `npm pack` and the server own stdout. @param {string} text */
+// Progress goes to stderr, so that `npm pack` and the server own stdout.
+export const TO_STDERR = { stdio: ['ignore', 2, 2] };
+
+/** @param {string} text */
 export const announce = (text) => console.error(`> ${text}`);
 
 /**
