@@ -1,15 +1,6 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
-const chromiumOnPath = (): string | undefined =>
-  (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)),
-    )
-    .find((path) => existsSync(path));
+import { findChromium } from './find-chromium';
 
 export default defineConfig({
   testDir: 'tests',
@@ -27,8 +18,7 @@ export default defineConfig({
     actionTimeout: 10_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      // With neither, Playwright uses the browser from `npx playwright install chromium`.
-      executablePath: process.env.CHROMIUM_PATH || chromiumOnPath(),
+      executablePath: findChromium(),
       args: ['--disable-background-networking', '--disable-component-update', '--no-pings'],
     },
   },

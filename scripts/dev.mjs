@@ -1,6 +1,10 @@
-import { install } from './lib/install.mjs';
-import { inRoot, spawnNpm } from './lib/run.mjs';
+import { spawn } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
 
+import { install } from './lib/install.mjs';
+import { inRoot, stopWithParent } from './lib/run.mjs';
+
+stopWithParent();
 await install();
 
 const { PORT = '8080', APP_PORT = '8081' } = process.env;
@@ -11,10 +15,14 @@ const env = {
   ...process.env,
 };
 
-// Expo gets the keyboard, for its own shortcuts.
+/** @param {string} workspace @param {'ignore' | 'inherit'} keyboard @param {string[]} args */
+const node = (workspace, keyboard, args) =>
+  spawn(process.execPath, args, { cwd: inRoot(workspace), env, stdio: [keyboard, 1, 2] });
+
+const tsx = fileURLToPath(import.meta.resolve('tsx/cli'));
 const children = [
-  spawnNpm(['run', 'dev', '--workspace=backend'], { env, stdio: ['ignore', 1, 2] }),
-  spawnNpm(['run', 'dev', '--workspace=mobile', '--', '--port', APP_PORT], { env }),
+  node('backend', 'ignore', [tsx, 'watch', '--clear-screen=false', 'src/cli/main.ts']),
+  node('mobile', 'inherit', ['scripts/expo.mjs', 'start', '--port', APP_PORT]),
 ];
 console.log(`The app, reloading on edits: http://localhost:${APP_PORT}`);
 
