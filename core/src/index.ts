@@ -3,6 +3,7 @@ export * from './billing/compute-bill';
 export * from './billing/peak-windows';
 export * from './billing/session-bill';
 export * from './catalogue';
+export * from './counter';
 export * from './errors';
 export * from './limits';
 export * from './money/amount';

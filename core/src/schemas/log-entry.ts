@@ -20,6 +20,7 @@ export const FLAG_LABELS = {
   over_credit_limit: 'Credit limit passed',
   stock_shortfall: 'Sold without stock',
   overpayment: 'Paid twice',
+  sent_again: 'Sent again after a refusal',
   recorded_anyway: 'Recorded anyway',
   discarded: 'Discarded',
 } as const;

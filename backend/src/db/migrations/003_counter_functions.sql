@@ -193,7 +193,7 @@ begin
   end if;
 
   if need ? 'settles' then
-    member_key := coalesce(play.member_id, original.member_id, member_key);
+    member_key := coalesce(member_key, play.member_id, original.member_id);
   end if;
   if member_key is not null then
     -- One balance serves every branch, so the branch's lock does not cover it.

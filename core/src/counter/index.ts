@@ -1,0 +1,13 @@
+export * from './decide';
+export { DRAWER_ENTRY_LABELS } from './drawer-rules';
+export { countOf, mergeItems } from './items';
+export { byMethod, changeDue, paymentLabel, planHandBack } from './payment-rules';
+export { canReopen } from './play-rules';
+export * from './refund-plan';
+export * from './replay';
+export { SALE_KIND_LABELS, saleReference } from './sale-record';
+export { isOpen, isUnpaid, isUnsettled } from './session-record';
+export type * from './state';
+export { outOfStock, stockLeft } from './stock-rules';
+export { canTakePlay, isOccupied, TABLE_STATE_LABELS } from './table-rules';
+export { byId } from './work';
