@@ -35,7 +35,7 @@ it('gives two simultaneous starts one session and one refusal', async () => {
   const hall = await openHall(server);
   const answers = await Promise.all([hall.start(), hall.start()]);
   expect(answers.map(({ status }) => status).sort()).toEqual([201, 409]);
-  expect(answers.find(({ status }) => status === 409).body.message).toBe('Table already in use');
+  expect(answers.find(({ status }) => status === 409)?.body.message).toBe('Table already in use');
   expect((await hall.floor()).sessions).toHaveLength(1);
   expect((await hall.start({ queued: true })).body.code).toBe('table_changed');
 });
