@@ -6,7 +6,13 @@ import { useBranch } from '@/hooks/use-me';
 import { usePagedList, type PagedQuery } from '@/hooks/use-paged-list';
 
 export const useSale = (saleId: string, enabled: boolean): UseQueryResult<SaleDetail> =>
-  useQuery({ queryKey: ['sale', saleId], queryFn: () => fetchSale(saleId), enabled });
+  useQuery({
+    queryKey: ['sale', saleId],
+    queryFn: () => fetchSale(saleId),
+    enabled,
+    gcTime: 0,
+    staleTime: 0,
+  });
 
 /** Today's receipts, or the one that `search` names. Never kept: any sale puts it out of date. */
 export const useReceipts = (search: string): PagedQuery<Sale> => {

@@ -1,4 +1,4 @@
-import { positiveAmountField, requiredText } from '@billiard-club/core';
+import { LIMITS, positiveAmountField, requiredText } from '@billiard-club/core';
 import type { ReactElement } from 'react';
 import * as z from 'zod';
 
@@ -11,7 +11,7 @@ import type { Discount } from '@/screens/checkout/use-take-payment';
 
 const schema = z.object({
   manualDiscount: positiveAmountField,
-  reason: requiredText('Reason', 200),
+  reason: requiredText('Reason', LIMITS.reasonLength),
 });
 
 interface DiscountSheetProps {

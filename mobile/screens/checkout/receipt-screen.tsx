@@ -19,7 +19,7 @@ import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useLocalSale } from '@/hooks/use-counter';
-import { useBranch, useOrganisation } from '@/hooks/use-me';
+import { useBranch, useCan, useOrganisation } from '@/hooks/use-me';
 import { useMoney } from '@/hooks/use-money';
 import { useSale } from '@/hooks/use-sales';
 import type { RouteProps } from '@/navigation/params';
@@ -94,6 +94,7 @@ export const ReceiptScreen = ({ route, navigation }: RouteProps<'Receipt'>): Rea
   const sale = local ?? query.data;
   const change = changeDue(sale?.payments ?? []);
   const isProvisional = sale?.receiptNo === 0;
+  const canRefund = useCan('sessions.void') && sale && !isProvisional && sale.kind !== 'refund';
   const title = sale ? `Receipt no. ${sale.receiptNo}` : 'Receipt';
   // Straight after a payment, the screens behind this one belong to a bill that is now closed.
   const isLookUp = navigation.getState().routes.some(({ name }) => name === 'Receipts');
@@ -120,6 +121,13 @@ export const ReceiptScreen = ({ route, navigation }: RouteProps<'Receipt'>): Rea
         />
       )}
       <QueryState query={{ ...query, data: sale }}>{(found) => <Paper sale={found} />}</QueryState>
+      {canRefund && (
+        <Button
+          variant="destructive-ghost"
+          label="Refund"
+          onPress={() => navigation.replace('Refund', { saleId })}
+        />
+      )}
     </Screen>
   );
 };

@@ -1,4 +1,5 @@
 import { TILL_PERMISSIONS } from '@billiard-club/core';
+import Banknote from 'lucide-react-native/icons/banknote';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 
 import { lazyComponent } from '@/components/ui/lazy';
@@ -12,11 +13,17 @@ export type CheckoutParams = {
   Checkout: { sessionId?: string } | undefined;
   Receipt: { saleId: string };
   Receipts: undefined;
+  Refund: { saleId: string };
+  Drawer: undefined;
+  CashUp: { cashUpId: string };
 };
 
 const ReceiptsScreen = lazyComponent(
   async () => (await import('./receipts-screen')).ReceiptsScreen,
 );
+const RefundScreen = lazyComponent(async () => (await import('./refund-screen')).RefundScreen);
+const DrawerScreen = lazyComponent(async () => (await import('./drawer-screen')).DrawerScreen);
+const CashUpScreen = lazyComponent(async () => (await import('./cash-up-screen')).CashUpScreen);
 
 const permission = TILL_PERMISSIONS;
 
@@ -26,8 +33,17 @@ export const checkoutArea: Area = {
     { name: 'Checkout', path: 'checkout', component: CheckoutScreen, permission },
     { name: 'Receipt', path: 'receipts/:saleId', component: ReceiptScreen },
     { name: 'Receipts', path: 'receipts', component: ReceiptsScreen, permission },
+    {
+      name: 'Refund',
+      path: 'refund/:saleId',
+      component: RefundScreen,
+      permission: 'sessions.void',
+    },
+    { name: 'Drawer', path: 'cash-up', component: DrawerScreen, permission, preload: true },
+    { name: 'CashUp', path: 'cash-ups/:cashUpId', component: CashUpScreen, permission },
   ],
   settings: [
     { group: 'Counter', title: "Today's receipts", icon: ReceiptText, screen: 'Receipts' },
+    { group: 'Counter', title: 'Cash-up', icon: Banknote, screen: 'Drawer' },
   ],
 };
