@@ -105,3 +105,50 @@ test('a discounted bill is split, partly refunded and cashed up', async ({ club,
   await expect(phone.text('-£0.25')).toBeVisible();
   await saveScreenshots(phone.page, 'cash-up');
 });
+
+test('a new owner runs a table from sign-up to receipt no. 1', async ({ openDevice, advance }) => {
+  const phone = await openDevice(null, { locale: 'en-GB', timezoneId: 'Europe/London' });
+  await phone.tap('Create an account');
+  await phone.fill({
+    'Your name': 'Test Owner',
+    'E-mail': 'owner@example.com',
+    Password: 'long enough',
+  });
+  await phone.tap('Create account');
+  await phone.fill({ 'Club name': 'Test Club' });
+  await phone.tap('Create organisation');
+
+  await phone.tap('Add your first table');
+  await phone.fill({ Name: 'T1', 'Price per hour': '10', Step: '15', Minimum: '0' });
+  await phone.tap('Add table');
+  await phone.tap('Settings');
+  await phone.tap(/^Products/);
+  await phone.tap('Add product');
+  await phone.fill({ Name: 'Cola', Price: '2.50' });
+  await phone.tap('Save');
+  await expect(phone.button(/^Cola/)).toBeVisible();
+
+  await phone.goto('floor');
+  await phone.tap(/^T1/);
+  await phone.tap('Start');
+  await expect(phone.button('Stop and bill, T1')).toBeVisible();
+  await advance({ minutes: 61 });
+  await phone.tap(/^T1/);
+  await phone.tap('Pause');
+  await expect(phone.button('Resume')).toBeVisible();
+  await advance({ minutes: 20 });
+  await phone.tap('Add items');
+  await phone.tap(/^Cola/);
+  await phone.tap('Stop and bill');
+  await expect(phone.button('Exact cash £15.00')).toBeVisible();
+  await saveScreenshots(phone.page, 'table-checkout');
+  await phone.tap('Exact cash £15.00');
+  await expect(phone.text('Receipt no. 1')).toBeVisible();
+
+  await phone.page.reload();
+  await expect(phone.text('Receipt no. 1')).toBeVisible();
+  await expect(phone.text('1 × £2.50')).toBeVisible();
+  await saveScreenshots(phone.page, 'table-receipt');
+  await phone.tap('Done');
+  await expect(phone.button(/^T1.*Free/)).toBeVisible();
+});
