@@ -2,6 +2,7 @@ import type { Branch, Organisation, OrganisationUpdate, Staff } from '@billiard-
 import { sql } from 'kysely';
 
 import type { Db } from '../db/transaction';
+import { STAFF_COLUMNS } from './staff-columns';
 
 /** The policies leave only the caller's own. */
 export const findOrganisation = (db: Db): Promise<Organisation | undefined> =>
@@ -32,8 +33,4 @@ export const findOwnUser = (db: Db): Promise<{ name: string; email: string; invi
     .executeTakeFirstOrThrow();
 
 export const findStaffOfUser = (db: Db, userId: string): Promise<Staff | undefined> =>
-  db
-    .selectFrom('staff')
-    .select(['id', 'orgId', 'userId', 'name', 'email', 'phone', 'roleId', 'branchIds', 'status'])
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+  db.selectFrom('staff').select(STAFF_COLUMNS).where('userId', '=', userId).executeTakeFirst();
