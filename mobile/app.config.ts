@@ -12,6 +12,7 @@ const config: ExpoConfig = {
     bundleIdentifier: 'app.billiardclub.counter',
     supportsTablet: true,
     infoPlist: {
+      NSBluetoothAlwaysUsageDescription: 'The app sends receipts to your Bluetooth printer.',
       NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
       NSLocalNetworkUsageDescription: "The app talks to your club's server on this network.",
     },
@@ -21,7 +22,10 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: FELT },
     // The sign-in token and unsent sales must not be restored onto another phone.
     allowBackup: false,
+    permissions: ['android.permission.BLUETOOTH_CONNECT'],
     blockedPermissions: [
+      // Only printers already paired with the phone are listed, which needs no location.
+      'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.CAMERA',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
