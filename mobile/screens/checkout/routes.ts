@@ -15,6 +15,7 @@ export type CheckoutParams = {
   Receipts: undefined;
   Refund: { saleId: string };
   Drawer: undefined;
+  PayAhead: { sessionId: string };
   CashUp: { cashUpId: string };
 };
 
@@ -22,6 +23,9 @@ const ReceiptsScreen = lazyComponent(
   async () => (await import('./receipts-screen')).ReceiptsScreen,
 );
 const RefundScreen = lazyComponent(async () => (await import('./refund-screen')).RefundScreen);
+const PayAheadScreen = lazyComponent(
+  async () => (await import('./pay-ahead-screen')).PayAheadScreen,
+);
 const DrawerScreen = lazyComponent(async () => (await import('./drawer-screen')).DrawerScreen);
 const CashUpScreen = lazyComponent(async () => (await import('./cash-up-screen')).CashUpScreen);
 
@@ -32,6 +36,13 @@ export const checkoutArea: Area = {
   screens: [
     { name: 'Checkout', path: 'checkout', component: CheckoutScreen, permission },
     { name: 'Receipt', path: 'receipts/:saleId', component: ReceiptScreen },
+    {
+      name: 'PayAhead',
+      path: 'pay-ahead/:sessionId',
+      component: PayAheadScreen,
+      permission,
+      preload: true,
+    },
     { name: 'Receipts', path: 'receipts', component: ReceiptsScreen, permission },
     {
       name: 'Refund',
