@@ -35,13 +35,20 @@ const PackageForm = ({ offer }: { offer: Package | undefined }): ReactElement =>
     <Screen title={offer?.name ?? 'New package'} footer={<SubmitButton form={form} label="Save" />}>
       <TextField form={form} name="name" label="Name" />
       <ChoiceField form={form} name="kind" label="Kind" layout="segmented" options={KINDS} />
-      {kind === 'frames' && <NumberField form={form} name="frames" label="Frames covered" />}
+      {kind === 'frames' && (
+        <NumberField
+          form={form}
+          name="frames"
+          label="Frames covered"
+          hint="Each further set begun is charged again. Use 1 to bill by the frame"
+        />
+      )}
       <NumberField
         form={form}
         name="minutes"
         label="Time covered"
         unit="min"
-        hint="Play beyond this is billed at the table's rate"
+        hint="Play beyond this is billed at the table's hourly price"
       />
       <MoneyField form={form} name="price" label="Price" />
       <RecordActions resource="packages" record={offer} form={form} />
