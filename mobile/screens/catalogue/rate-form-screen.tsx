@@ -1,7 +1,6 @@
 import { rateCreateSchema, type Rate } from '@billiard-club/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-field';
@@ -14,6 +13,7 @@ import { CostPreview } from './cost-preview';
 import { PeakWindowsField } from './peak-windows-field';
 import { RecordActions } from './record-actions';
 import { RecordLoader } from './record-loader';
+import { StepFields } from './step-fields';
 import { useRecordForm } from './use-record-form';
 
 const BLANK = {
@@ -43,24 +43,7 @@ const RateForm = ({ rate }: { rate: Rate | undefined }): ReactElement => {
         label="Price per hour"
         hint={rate && 'Tables already in play keep the price they started with'}
       />
-      <View className="flex-row gap-3">
-        <NumberField
-          form={form}
-          name="billingStepMin"
-          label="Step"
-          unit="min"
-          hint="Time is rounded up to this"
-          className="flex-1"
-        />
-        <NumberField
-          form={form}
-          name="minimumMin"
-          label="Minimum"
-          unit="min"
-          hint="The least that is billed"
-          className="flex-1"
-        />
-      </View>
+      <StepFields form={form} />
       <NumberField
         form={form}
         name="graceMin"

@@ -15,6 +15,7 @@ import type { RouteProps } from '@/navigation/params';
 import { hourlyPrice, KIND_LABELS, optionsOf } from './labels';
 import { RecordActions } from './record-actions';
 import { RecordLoader } from './record-loader';
+import { StepFields } from './step-fields';
 import { tableNames } from './table-names';
 import { MOST_AT_ONCE, useTableForm, type TableFormProps } from './use-table-form';
 
@@ -84,24 +85,7 @@ const TableForm = (props: TableFormProps): ReactElement => {
       ) : (
         <>
           <MoneyField form={form} name="perHour" label="Price per hour" />
-          <View className="flex-row gap-3">
-            <NumberField
-              form={form}
-              name="billingStepMin"
-              label="Step"
-              unit="min"
-              hint="Time is rounded up to this"
-              className="flex-1"
-            />
-            <NumberField
-              form={form}
-              name="minimumMin"
-              label="Minimum"
-              unit="min"
-              hint="The least that is billed"
-              className="flex-1"
-            />
-          </View>
+          <StepFields form={form} />
         </>
       )}
       <RecordActions resource="tables" record={table} form={form} />
