@@ -3,6 +3,7 @@ import { authRoutes } from './auth-controller';
 import { catalogueRoutes } from './catalogue';
 import { counterRoutes } from './counter';
 import { organisationRoutes } from './organisation-controller';
+import { passwordRoutes } from './password-controller';
 import { peopleRoutes } from './people';
 import { reportsRoutes } from './reports';
 import { systemRoutes } from './system-controller';
@@ -10,6 +11,7 @@ import { systemRoutes } from './system-controller';
 export const routes: Route[] = [
   ...systemRoutes,
   ...authRoutes,
+  ...passwordRoutes,
   ...organisationRoutes,
   ...counterRoutes,
   ...catalogueRoutes,

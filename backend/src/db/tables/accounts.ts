@@ -9,6 +9,8 @@ export interface AccountTables {
     email: string;
     name: string;
     passwordHash: string;
+    resetCodeHash: string | null;
+    resetExpiresAt: Time | null;
     createdAt: Time;
   };
   tokens: { hash: string; userId: string; createdAt: Time };
