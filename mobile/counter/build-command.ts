@@ -3,6 +3,8 @@ import {
   byId,
   COMMAND_SCHEMAS,
   decide,
+  fromCents,
+  totalOf,
   type Actor,
   type Command,
   type CommandType,
@@ -77,13 +79,13 @@ export const buildEntry = (
   const envelope = { clientId: newId(), id: newId(), at: now, authorId: actor.staffId };
   const command = toCommand(intent, envelope);
   const outcome = decide(state, command, context);
-  const { sessions, tables, sale, summary, amount } = outcome;
+  const { sessions, tables, sale, summary, payments, drawerEntry } = outcome;
   const entry: Entry = {
     ...base,
     author: { staffId: actor.staffId, name: actor.name },
     command,
     summary,
-    amount,
+    amount: payments.length > 0 ? fromCents(totalOf(payments)) : (drawerEntry?.amount ?? null),
     sale,
     tableName: sessions[0]?.tableName ?? tables[0]?.name ?? null,
     touchedIds: [

@@ -18,6 +18,7 @@ export interface Entry extends Place {
   command: Command;
   summary: string;
   tableName: string | null;
+  /** The money that changed hands. */
   amount: Amount | null;
   touchedIds: string[];
   sale?: Sale;

@@ -1,0 +1,2 @@
+export const countChanges = (count: number): string =>
+  count === 1 ? '1 change' : `${count} changes`;
