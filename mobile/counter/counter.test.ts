@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { useTestServer } from '../../backend/test/support/suite';
+import { useTestServer as startForSuite } from '../../backend/test/support/suite';
 import { OPENING_STOCK, openShop, type Shop } from '../../backend/test/support/trade';
 import { discard, listProblems, moveToTable, recordAnyway, tryAgain } from '@/counter/attention';
 import type { Counter } from '@/counter/counter';
 import { openDevice } from '@/test/counter-device';
 
-const server = useTestServer();
+const server = startForSuite();
 
 const salesOf = async ({ api, branchId }: Shop) =>
   (await api.get(`/sales?branchId=${branchId}`)).items;
