@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
@@ -69,9 +69,6 @@ const fingerprint = () =>
 const furnish = async () => {
   const shop = await openShop(server);
   const { api, branchId, orgId, password } = shop;
-  const pinHash = createHash('sha256').update(`${orgId}:1470`).digest('hex');
-  await api.put(`/organisations/${orgId}/pin`, { pinHash, password });
-  const { reportToken } = await api.post('/reports/unlock', { pinHash });
   const create = async (path: string, body: object) => (await api.post(path, body)).id;
   const roleId = await create('/roles', { name: 'Helper', permissions: [] });
   const invitation = {
@@ -96,12 +93,12 @@ const furnish = async () => {
     sales: await create('/sales', walkInSale(shop)),
   };
   const known = {
-    ...{ branchId, roleId, password, pinHash, branchIds: [branchId], timeZone: 'UTC' },
+    ...{ branchId, roleId, password, branchIds: [branchId], timeZone: 'UTC' },
     ...{ rateId: ids.rates, productId: ids.products, packageId: ids.packages, tierId: ids.tiers },
     ...{ tableId: ids.tables, toTableId: ids.tables, toTableVersion: 0, memberId: ids.members },
     ...{ phone: '07700 900124', method: 'cash' },
   };
-  return { api: api.withHeaders({ 'x-report-token': reportToken }), ids, known };
+  return { api, ids, known };
 };
 
 const prepare = async ({ method, path }: Route) => {
