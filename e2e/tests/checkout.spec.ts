@@ -1,6 +1,6 @@
 import type { TestClub } from '@billiard-club/backend/test-support';
 
-import { expect, expectAccessible, saveScreenshots, test } from '../support';
+import { expect, expectAccessible, test } from '../support';
 
 const addCola = (club: TestClub, stock: number) =>
   club.api.post('/products', {
@@ -22,7 +22,6 @@ test('Acceptance check 5: stock limit', async ({ club, openDevice }) => {
   await phone.tap(/^Cola/);
   await expect(phone.text('Only 1 left')).toBeVisible();
   await expect(phone.button(/^Checkout/)).toBeDisabled();
-  await saveScreenshots(phone.page, 'retail');
   await expectAccessible(phone.page);
 
   await phone.goto('checkout');
@@ -33,7 +32,6 @@ test('Acceptance check 5: stock limit', async ({ club, openDevice }) => {
   await phone.tap('Cash £10.00');
   await expect(phone.text('Receipt no. 1')).toBeVisible();
   await expect(phone.text('£7.50')).toBeVisible();
-  await saveScreenshots(phone.page, 'receipt');
   await expectAccessible(phone.page);
   expect(await stockOf(club)).toBe(0);
 });
@@ -67,12 +65,10 @@ test('a discounted bill is split, partly refunded and cashed up', async ({ club,
   await phone.fill({ 'Amount off': '1', Reason: 'Warm' });
   await phone.tap('Apply discount');
   await expect(phone.button('Exact cash £4.00')).toBeVisible();
-  await saveScreenshots(phone.page, 'checkout');
   await expectAccessible(phone.page);
   await phone.tap('Split');
   await phone.fill({ 'Part 1': '1,25' });
   await phone.page.getByRole('radio', { name: 'Card' }).first().click();
-  await saveScreenshots(phone.page, 'split');
   await phone.tap('Take £4.00');
   await expect(phone.text('Receipt no. 1')).toBeVisible();
   expect((await salesOf(club))[0].payments).toMatchObject([
@@ -86,7 +82,6 @@ test('a discounted bill is split, partly refunded and cashed up', async ({ club,
   await phone.tap('Refund');
   await phone.tap('Fewer Cola');
   await phone.tap(/Put back in stock/);
-  await saveScreenshots(phone.page, 'refund');
   await phone.tap('Refund £2.00');
   await phone.fill({ Reason: 'Unopened' });
   await phone.tap('Refund');
@@ -99,11 +94,9 @@ test('a discounted bill is split, partly refunded and cashed up', async ({ club,
   await phone.tap('Save');
   await expect(phone.page.getByRole('dialog')).toBeHidden();
   await phone.fill({ 'Cash in the drawer': '20.50' });
-  await saveScreenshots(phone.page, 'drawer');
   await phone.tap('Store the count');
   await expect(phone.text('£20.75')).toBeVisible();
   await expect(phone.text('-£0.25')).toBeVisible();
-  await saveScreenshots(phone.page, 'cash-up');
 });
 
 test('a new owner runs a table from sign-up to receipt no. 1', async ({ openDevice, advance }) => {
@@ -141,14 +134,12 @@ test('a new owner runs a table from sign-up to receipt no. 1', async ({ openDevi
   await phone.tap(/^Cola/);
   await phone.tap('Stop and bill');
   await expect(phone.button('Exact cash £15.00')).toBeVisible();
-  await saveScreenshots(phone.page, 'table-checkout');
   await phone.tap('Exact cash £15.00');
   await expect(phone.text('Receipt no. 1')).toBeVisible();
 
   await phone.page.reload();
   await expect(phone.text('Receipt no. 1')).toBeVisible();
   await expect(phone.text('1 × £2.50')).toBeVisible();
-  await saveScreenshots(phone.page, 'table-receipt');
   await phone.tap('Done');
   await expect(phone.button(/^T1.*Free/)).toBeVisible();
 });
