@@ -13,7 +13,7 @@ import {
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { buildEntry, toCommand, type Intent } from '@/counter/build-command';
-import { QUEUE_FORMAT, type Entry } from '@/counter/entries';
+import { assertNotPaidInAttention, QUEUE_FORMAT, type Entry } from '@/counter/entries';
 import { Outbox } from '@/counter/outbox';
 import type { CounterPorts } from '@/counter/ports';
 import { Snapshot } from '@/counter/snapshot';
@@ -179,6 +179,7 @@ export class Counter {
         { format: QUEUE_FORMAT, order, ...this.ports.place },
         { actor, now: clock.now(), newId: this.ports.newId },
       );
+      assertNotPaidInAttention(entry.command, this.outbox.entries);
       await this.outbox.add(entry, waiter);
       return outcome;
     });

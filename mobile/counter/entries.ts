@@ -44,6 +44,16 @@ export const withDependants = (cause: Entry, pending: readonly Entry[]): Entry[]
   );
 };
 
+/** The Floor shows such a bill as unpaid, though the customer has paid it. */
+export const assertNotPaidInAttention = (command: Command, entries: readonly Entry[]): void => {
+  const sessionId = command.type === 'sale' && command.body.sessionId;
+  const isTaken = (entry: Entry): boolean =>
+    !!entry.refusal && entry.command.type === 'sale' && entry.command.body.sessionId === sessionId;
+  if (sessionId && entries.some(isTaken)) {
+    throw new AppError('already_paid', 'This bill was paid; the payment is in Needs attention');
+  }
+};
+
 const prefixOf = ({ server, orgId }: Place): string => `queue:${server}:${orgId}:`;
 
 // One key each, so that two browser tabs cannot overwrite each other's commands.
