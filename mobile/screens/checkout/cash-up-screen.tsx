@@ -8,6 +8,7 @@ import {
 } from '@billiard-club/core';
 import type { ReactElement } from 'react';
 
+import { PrintButton } from '@/components/print-button';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Card } from '@/components/ui/card';
@@ -55,6 +56,7 @@ export const CashUpScreen = ({ route }: RouteProps<'CashUp'>): ReactElement => {
       subtitle={data && `${formatDateTime(data.at, timeZone)}, ${data.staffName}`}
     >
       <QueryState query={query}>{(cashUp) => <Figures cashUp={cashUp} />}</QueryState>
+      {query.data && <PrintButton cashUp={query.data} />}
     </Screen>
   );
 };

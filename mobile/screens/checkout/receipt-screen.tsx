@@ -12,6 +12,7 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { PrintButton } from '@/components/print-button';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Button } from '@/components/ui/button';
@@ -120,6 +121,7 @@ export const ReceiptScreen = ({ route, navigation }: RouteProps<'Receipt'>): Rea
           message={`Reference ${saleReference(saleId)}. The sale is saved on this device, and gets its number when it reaches the server.`}
         />
       )}
+      {sale && <PrintButton sale={sale} auto={!isLookUp} copy={isLookUp} />}
       <QueryState query={{ ...query, data: sale }}>{(found) => <Paper sale={found} />}</QueryState>
       {canRefund && (
         <Button
