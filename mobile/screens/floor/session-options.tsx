@@ -1,5 +1,7 @@
 import { isOpen, LIMITS, type Session, type Table } from '@billiard-club/core';
+import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
 import Hash from 'lucide-react-native/icons/hash';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -35,6 +37,7 @@ export const SessionOptions = ({
   table: Table;
 }): ReactElement => {
   const [sheet, setSheet] = useState<keyof typeof SHEETS | null>(null);
+  const navigation = useNavigation();
   const canVoid = useCan('sessions.void');
   const hasPackages = useCounter((view) => !!view?.packages.length);
   const { id, framesPlayed } = session;
@@ -89,6 +92,13 @@ export const SessionOptions = ({
                 icon={ArrowLeftRight}
                 title="Transfer"
                 onPress={() => setSheet('transfer')}
+              />
+            )}
+            {isOpen(session) && (
+              <ListRow
+                icon={Banknote}
+                title="Pay ahead"
+                onPress={() => navigation.navigate('PayAhead', { sessionId: id })}
               />
             )}
             <ListRow icon={Clock} title="Correct the times" onPress={() => setSheet('times')} />
