@@ -99,6 +99,8 @@ export const ReceiptScreen = ({ route, navigation }: RouteProps<'Receipt'>): Rea
   const title = sale ? `Receipt no. ${sale.receiptNo}` : 'Receipt';
   // Straight after a payment, the screens behind this one belong to a bill that is now closed.
   const isLookUp = navigation.getState().routes.some(({ name }) => name === 'Receipts');
+  // After a reload the sale is no longer one just made here. A refund never is.
+  const isReprint = isLookUp || (!local && sale?.kind !== 'refund');
   const done = (): void => (isLookUp ? navigation.goBack() : navigation.popToTop());
 
   return (
@@ -121,7 +123,7 @@ export const ReceiptScreen = ({ route, navigation }: RouteProps<'Receipt'>): Rea
           message={`Reference ${saleReference(saleId)}. The sale is saved on this device, and gets its number when it reaches the server.`}
         />
       )}
-      {sale && <PrintButton sale={sale} auto={!isLookUp} copy={isLookUp} />}
+      {sale && <PrintButton sale={sale} auto={!isReprint} copy={isReprint} />}
       <QueryState query={{ ...query, data: sale }}>{(found) => <Paper sale={found} />}</QueryState>
       {canRefund && (
         <Button
