@@ -12,6 +12,8 @@ export class Device {
   /** Errors that the page did not catch. Any left here fail the test. */
   readonly crashes: Error[] = [];
   #connected = true;
+  #inFlight = new Set<unknown>();
+  #lastTrafficMs = 0;
   #sockets: WebSocketRoute[] = [];
 
   private constructor(
@@ -23,6 +25,13 @@ export class Device {
     await context.clock.install({ time: server.clock.now() });
     const device = new Device(await context.newPage(), server);
     device.page.on('pageerror', (error) => device.crashes.push(error));
+    const ended = (request: unknown) => {
+      device.#inFlight.delete(request);
+      device.#lastTrafficMs = Date.now();
+    };
+    device.page.on('request', (request) => device.#inFlight.add(request));
+    device.page.on('requestfinished', ended).on('requestfailed', ended);
+    device.page.on('domcontentloaded', () => device.#inFlight.clear());
     await context.exposeFunction('countTap', () => device.taps++);
     await context.addInitScript("addEventListener('pointerdown', () => countTap(), true)");
     await context.routeWebSocket(/\/live/, async (socket) => {
@@ -30,6 +39,17 @@ export class Device {
       device.#sockets.push(socket, socket.connectToServer());
     });
     return device;
+  }
+
+  /** Waits, for five seconds at most, until the page has stopped calling the server. */
+  async settle(): Promise<void> {
+    const deadline = Date.now() + 5000;
+    do {
+      await new Promise((resolve) => setTimeout(resolve, 400));
+    } while (
+      Date.now() < deadline &&
+      (this.#inFlight.size > 0 || Date.now() - this.#lastTrafficMs < 400)
+    );
   }
 
   /** Stores a sign-in as the app would, to spare each test the form. */

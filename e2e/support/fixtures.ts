@@ -63,6 +63,8 @@ export const test = base.extend<Fixtures>({
   advance: ({ server, devices }, provide) =>
     provide(async (step) => {
       const { days = 0, hours = 0, minutes = 0, seconds = 0 } = step;
+      // A Floor read between the two jumps would teach the device a false offset.
+      await Promise.all(devices.map((device) => device.settle()));
       server.clock.advance(step);
       const stepMs = (((days * 24 + hours) * 60 + minutes) * 60 + seconds) * 1000;
       await Promise.all(devices.map(({ page }) => page.clock.fastForward(stepMs)));
